@@ -1,0 +1,9 @@
+/** An interval of numbers that includes both ends. */
+export interface NumberRange {
+  min: number;
+  max: number;
+}
+
+export function clampToRange(value: number, { min, max }: NumberRange): number {
+  return Math.min(max, Math.max(min, value));
+}
