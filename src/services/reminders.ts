@@ -1,0 +1,42 @@
+import type { Database } from '@/db/database';
+import { toLocalDate } from '@/domain/dates';
+import { buildReminderSchedule, type ReminderState } from '@/domain/reminders';
+import type { Notifier } from '@/ports/Notifier';
+import { listHabitsWithLog } from '@/repositories/habits';
+import { getProfile } from '@/repositories/profile';
+
+let lastOperation = Promise.resolve();
+
+/** Runs `operation` after the previous one settles, so that two schedules never interleave. */
+function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+  lastOperation = lastOperation.then(operation, operation);
+  return lastOperation;
+}
+
+/** Makes the pending notifications equal the schedule that the stored state defines. */
+export function syncReminders(db: Database, notifier: Notifier): Promise<void> {
+  return enqueueOperation(async () => {
+    const pendingIds = await notifier.listPendingIds();
+    const now = new Date();
+    const reminders = buildReminderSchedule(readReminderState(db, now), now);
+    const obsoleteIds = pendingIds.filter(
+      (id) => !reminders.some((reminder) => reminder.id === id),
+    );
+    for (const id of obsoleteIds) await notifier.cancel(id);
+    // Unchanged reminders are replaced too, because an Android alarm keeps its old time zone.
+    for (const { id, time, text } of reminders) await notifier.schedule(id, time, text);
+  });
+}
+
+/** Removes every notification, pending or delivered. */
+export function clearReminders(notifier: Notifier): Promise<void> {
+  return enqueueOperation(() => notifier.cancelAll());
+}
+
+function readReminderState(db: Database, now: Date): ReminderState {
+  const habits = listHabitsWithLog(db, toLocalDate(now)).flatMap(
+    ({ habit: { id, name, reminderTime }, log }) =>
+      reminderTime ? [{ id, name, reminderTime, isDoneToday: log !== null }] : [],
+  );
+  return { ...getProfile(db), habits };
+}
