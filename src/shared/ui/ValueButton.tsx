@@ -1,0 +1,44 @@
+import { radii, sizes } from '@/shared/theme/layout';
+import { createStylesHook } from '@/shared/theme/ThemeProvider';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ValueButtonProps {
+  /** Names the value for screen readers. */
+  label: string;
+  valueText: string;
+  onPress: () => void;
+  /** De-emphasizes a value that is not in effect. */
+  isInactive?: boolean;
+}
+
+/** Shows a setting's value and opens its editor. */
+export function ValueButton({ label, valueText, onPress, isInactive }: ValueButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`${label}, ${valueText}`}
+      onPress={() => onPress()}
+      style={[styles.button, !isInactive && styles.filled]}
+    >
+      <Text
+        variant={isInactive ? 'body' : 'label'}
+        color={isInactive ? 'textSecondary' : 'text'}
+        maxFontSizeMultiplier={1.5}
+      >
+        {valueText}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 12,
+    borderRadius: radii.small,
+  },
+  filled: { backgroundColor: colors.surfaceMuted },
+}));
