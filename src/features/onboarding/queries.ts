@@ -1,0 +1,9 @@
+import { completeOnboarding } from '@/services/onboarding';
+import { useDatabaseMutation } from '@/shared/data/useDatabaseMutation';
+
+export function useCompleteOnboarding() {
+  return useDatabaseMutation(completeOnboarding, {
+    invalidates: ['profile', 'habits'],
+    once: true,
+  });
+}
