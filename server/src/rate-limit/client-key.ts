@@ -6,7 +6,8 @@ export function deriveClientKey(address: string, secret: string): string {
   return createHmac('sha256', secret).update(normalizeAddress(address)).digest('hex');
 }
 
-function normalizeAddress(address: string): string {
+function normalizeAddress(forwardedAddress: string): string {
+  const address = removePort(forwardedAddress);
   // X-Forwarded-For can hold any text. Invalid values share one counter.
   if (!ipaddr.isValid(address)) {
     return 'invalid';
@@ -17,4 +18,9 @@ function normalizeAddress(address: string): string {
   return parsedAddress.kind() === 'ipv6'
     ? ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString()
     : parsedAddress.toString();
+}
+
+/** Some proxies forward `192.0.2.1:5678` or `[2001:db8::1]:5678`. */
+function removePort(address: string): string {
+  return address.replace(/^([\d.]+):\d+$/, '$1').replace(/^\[(.+)\](?::\d+)?$/, '$1');
 }
