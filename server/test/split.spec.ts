@@ -47,7 +47,7 @@ describe('POST /split', () => {
   it('accepts a title of 80 graphemes with several code points each', async () => {
     const { postSplit } = await startTestApp();
 
-    const response = await postSplit({ title: '👩‍👩‍👧'.repeat(80) });
+    const response = await postSplit({ title: '👩🏽‍❤️‍💋‍👨🏿'.repeat(80) });
 
     expect(response.status).toBe(200);
   });
@@ -84,6 +84,12 @@ describe('POST /split', () => {
       body: { title: 'a'.repeat(81) },
       expectedStatus: 400,
       expectedMessage: ['title: must have at most 80 graphemes'],
+    },
+    {
+      description: 'a title of one grapheme with 1,280 combining accents',
+      body: { title: `a${'\u0301'.repeat(1280)}` },
+      expectedStatus: 400,
+      expectedMessage: ['title: must have a length of at most 1280'],
     },
     {
       description: 'an unknown field',

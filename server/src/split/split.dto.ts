@@ -2,11 +2,14 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 const MAX_TITLE_GRAPHEME_COUNT = 80;
+/** Bounds the prompt, since one grapheme can have any length. The longest emoji has 15 code units. */
+const MAX_TITLE_CODE_UNIT_COUNT = MAX_TITLE_GRAPHEME_COUNT * 16;
 const INVISIBLE_TEXT = /^[\s\u200b-\u200f\u2060]*$/;
 
 const titleSchema = z
   .string()
   .trim()
+  .max(MAX_TITLE_CODE_UNIT_COUNT, `must have a length of at most ${MAX_TITLE_CODE_UNIT_COUNT}`)
   .refine((title) => !INVISIBLE_TEXT.test(title), 'must not be blank')
   .refine(
     (title) => countGraphemes(title) <= MAX_TITLE_GRAPHEME_COUNT,
