@@ -30,7 +30,7 @@ export class SqlJsExecutor implements SqlExecutor {
   exportFile(): Uint8Array {
     const fileBytes = this.connection.export();
     // The export reopens the connection, which resets its pragmas.
-    this.connection.run('PRAGMA foreign_keys = ON');
+    this.connection.run('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     return fileBytes;
   }
 }

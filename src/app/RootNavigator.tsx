@@ -8,6 +8,7 @@ import { useIsOnboarded } from '@/features/profile/queries';
 import { ReflectionScreen } from '@/features/reflection/ReflectionScreen';
 import { RoomEditorScreen } from '@/features/room/RoomEditorScreen';
 import { DeleteAllDataSheet } from '@/features/settings/DeleteAllDataSheet';
+import { useDeletedContentPurge } from '@/features/settings/useDeletedContentPurge';
 import { TaskDetailScreen } from '@/features/tasks/detail/TaskDetailScreen';
 import { AddStepSheet } from '@/features/tasks/editors/AddStepSheet';
 import { EditStepSheet } from '@/features/tasks/editors/EditStepSheet';
@@ -27,6 +28,7 @@ export function RootNavigator() {
   const { colors } = useTheme();
   const { sheetPresentation } = useAdapters();
   const isOnboarded = useIsOnboarded();
+  useDeletedContentPurge();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -18,6 +18,8 @@ export async function openDatabase(
 ): Promise<Database> {
   const db = createDrizzle(executor);
   db.run('PRAGMA journal_mode = WAL');
+  // Overwrites deleted rows with zeros, in the transaction that deletes them.
+  db.run('PRAGMA secure_delete = ON');
   // With foreign keys on, a migration that rebuilds a table deletes the rows that reference it.
   db.run('PRAGMA foreign_keys = OFF');
   await migrate(db, migrations);

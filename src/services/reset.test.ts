@@ -54,6 +54,21 @@ test('purgeDeletedContent truncates the WAL after VACUUM has written to it', () 
   ]);
 });
 
+test('purgeDeletedContent truncates the WAL when VACUUM fails', () => {
+  const executeStatement = jest.spyOn(executor, 'executeStatement');
+  executor.failurePattern = /^VACUUM/;
+
+  expect(() => purgeDeletedContent(db)).toThrow('VACUUM');
+
+  expect(executeStatement.mock.lastCall[0]).toBe('PRAGMA wal_checkpoint(TRUNCATE)');
+});
+
+test("deleteAllRows overwrites the user's text before any purge", () => {
+  deleteAllRows(db);
+
+  expect(findUserTextsInFile()).toEqual([]);
+});
+
 test('deleteAllRows changes nothing when its last write fails', () => {
   const tablesBefore = dumpTables(executor);
   executor.failurePattern = /^insert into "profile"/;

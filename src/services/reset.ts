@@ -10,8 +10,12 @@ export function deleteAllRows(db: Database): void {
   });
 }
 
-/** Removes the text of deleted rows, which otherwise stays in the database file and its WAL. */
+/** Removes the copies of deleted rows that can remain in the database file and its WAL. */
 export function purgeDeletedContent(db: Database): void {
-  db.run('VACUUM');
-  db.run('PRAGMA wal_checkpoint(TRUNCATE)');
+  try {
+    db.run('VACUUM');
+  } finally {
+    // Unlike VACUUM, the checkpoint needs no free disk space.
+    db.run('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
 }

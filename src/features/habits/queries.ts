@@ -36,15 +36,15 @@ export function useHabitProgress(habitId: number, today: LocalDate) {
 }
 
 export function useCreateHabit() {
-  return useDatabaseMutation(createHabit, { invalidates: ['habits'], once: true });
+  return useDatabaseMutation(createHabit, { invalidates: ['habits'], isSingleUse: true });
 }
 
 export function useEditHabit() {
-  return useDatabaseMutation(editHabit, { invalidates: ['habits'], once: true });
+  return useDatabaseMutation(editHabit, { invalidates: ['habits'], isSingleUse: true });
 }
 
 export function useDeleteHabit() {
-  return useDatabaseMutation(deleteHabit, { invalidates: ['habits'], once: true });
+  return useDatabaseMutation(deleteHabit, { invalidates: ['habits'], isSingleUse: true });
 }
 
 export function useRestoreHabit() {

@@ -4,6 +4,6 @@ import { useDatabaseMutation } from '@/shared/data/useDatabaseMutation';
 export function useCompleteOnboarding() {
   return useDatabaseMutation(completeOnboarding, {
     invalidates: ['profile', 'habits'],
-    once: true,
+    isSingleUse: true,
   });
 }

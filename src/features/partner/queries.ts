@@ -21,7 +21,7 @@ export function useUncelebratedStage(): HatchedStage | null {
 }
 
 export function useReceiveEgg() {
-  return useDatabaseMutation(receiveEgg, { invalidates: ['partner'], once: true });
+  return useDatabaseMutation(receiveEgg, { invalidates: ['partner'], isSingleUse: true });
 }
 
 export function useCelebrateStage() {

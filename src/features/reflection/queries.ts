@@ -19,5 +19,5 @@ export function useReflections() {
 }
 
 export function useSaveReflection() {
-  return useDatabaseMutation(saveReflection, { invalidates: ['reflections'], once: true });
+  return useDatabaseMutation(saveReflection, { invalidates: ['reflections'], isSingleUse: true });
 }

@@ -5,6 +5,7 @@ import { seedTask } from '@dev/sampleData/tasks';
 import { pickTime, pressButton, pressCheckbox, pressTab, typeText } from '@dev/testing/actions';
 import { resumeApp } from '@dev/testing/device';
 import { dumpTables } from '@dev/testing/dumpTables';
+import { failStatements } from '@dev/testing/failStatements';
 import { listPendingReminders } from '@dev/testing/listPendingReminders';
 import { renderApp } from '@dev/testing/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -148,6 +149,24 @@ describe('delete all data', () => {
 
     expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
     expect(await listPendingReminders(notifier)).toEqual([]);
+  });
+
+  test('shows a message when the purge of the database file fails', async () => {
+    failStatements(executor, /^VACUUM/);
+
+    await deleteAllData('delete');
+
+    expect(screen.getByText(/Free up some space, then reopen it/)).toBeOnTheScreen();
+  });
+
+  test('repeats the purge on the next launch', async () => {
+    await deleteAllData('delete');
+    await screen.unmount();
+    const executeStatement = jest.spyOn(executor, 'executeStatement');
+
+    await renderApp({ adapters: { openSqlExecutor: async () => executor } });
+
+    expect(executeStatement).toHaveBeenCalledWith('VACUUM', []);
   });
 
   test('leaves no cached data for the next onboarding', async () => {

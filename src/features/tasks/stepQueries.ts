@@ -20,11 +20,11 @@ export function useStepSnapshot(stepId: number) {
 }
 
 export function useAppendSteps() {
-  return useDatabaseMutation(appendSteps, { invalidates: ['steps'], once: true });
+  return useDatabaseMutation(appendSteps, { invalidates: ['steps'], isSingleUse: true });
 }
 
 export function useEditStep() {
-  return useDatabaseMutation(editStep, { invalidates: ['steps'], once: true });
+  return useDatabaseMutation(editStep, { invalidates: ['steps'], isSingleUse: true });
 }
 
 export function useMoveStep() {

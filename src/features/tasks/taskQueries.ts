@@ -59,7 +59,7 @@ export function useCreateTask() {
 }
 
 export function useCreateMainTask() {
-  return useDatabaseMutation(createMainTask, { invalidates: ['tasks'], once: true });
+  return useDatabaseMutation(createMainTask, { invalidates: ['tasks'], isSingleUse: true });
 }
 
 export function useSetMainTask() {
@@ -67,7 +67,7 @@ export function useSetMainTask() {
 }
 
 export function useRenameTask() {
-  return useDatabaseMutation(renameTask, { invalidates: ['tasks'], once: true });
+  return useDatabaseMutation(renameTask, { invalidates: ['tasks'], isSingleUse: true });
 }
 
 export function useCompleteTask() {
@@ -79,5 +79,5 @@ export function useReopenTask() {
 }
 
 export function useDeleteTask() {
-  return useDatabaseMutation(deleteTask, { invalidates: ['tasks'], once: true });
+  return useDatabaseMutation(deleteTask, { invalidates: ['tasks'], isSingleUse: true });
 }

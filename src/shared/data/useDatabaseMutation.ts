@@ -10,7 +10,8 @@ import { useDatabase } from './useDatabase';
 interface MutationOptions {
   invalidates: readonly Resource[];
   /** Ignores calls after the first success, so that a double tap on a closing form acts once. */
-  once?: boolean;
+  isSingleUse?: boolean;
+  failureMessage?: string;
 }
 
 /**
@@ -20,7 +21,11 @@ interface MutationOptions {
  */
 export function useDatabaseMutation<Input = void>(
   writeData: (db: Database, input: Input, now: Date) => void,
-  { invalidates, once = false }: MutationOptions,
+  {
+    invalidates,
+    isSingleUse = false,
+    failureMessage = 'That didn’t save. Please try again.',
+  }: MutationOptions,
 ): (input: Input, now?: Date) => boolean {
   const db = useDatabase();
   const queryClient = useQueryClient();
@@ -28,7 +33,7 @@ export function useDatabaseMutation<Input = void>(
   const hasSucceededRef = useRef(false);
 
   return (input, now) => {
-    if (once && hasSucceededRef.current) return false;
+    if (isSingleUse && hasSucceededRef.current) return false;
     try {
       writeData(db, input, now ?? new Date());
       hasSucceededRef.current = true;
@@ -36,7 +41,7 @@ export function useDatabaseMutation<Input = void>(
       return true;
     } catch (error) {
       console.warn('database write failed', error);
-      showToast({ message: 'That didn’t save. Please try again.' });
+      showToast({ message: failureMessage });
       return false;
     }
   };
