@@ -13,7 +13,7 @@ import { useCurrentReflection } from './useCurrentReflection';
 /** Home's row that opens the reflection. It renders nothing while `ReflectionOffer` is shown. */
 export function ReflectionLink() {
   const navigation = useNavigation();
-  const { dayName, reflection, isOffered } = useCurrentReflection();
+  const { date, dayName, reflection, isOffered } = useCurrentReflection();
   if (isOffered) return null;
 
   const label = reflection
@@ -23,7 +23,7 @@ export function ReflectionLink() {
     <Touchable
       aria-label={label}
       accessibilityHint={reflection ? 'Edits your reflection' : undefined}
-      onPress={() => navigation.navigate('Reflection')}
+      onPress={() => navigation.navigate('Reflection', { date })}
       style={styles.row}
     >
       {reflection ? (

@@ -16,14 +16,14 @@ const SUBTITLE = 'One tap is enough.';
 export function ReflectionOffer() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { dayName, isOffered } = useCurrentReflection();
+  const { date, dayName, isOffered } = useCurrentReflection();
   if (!isOffered) return null;
 
   const title = `How was ${dayName}?`;
   return (
     <Touchable
       aria-label={`${title} ${SUBTITLE}`}
-      onPress={() => navigation.navigate('Reflection')}
+      onPress={() => navigation.navigate('Reflection', { date })}
       style={styles.card}
     >
       <IconTile icon="moon" color="accent" backgroundColor="surface" />

@@ -1,8 +1,5 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getReflectionDate } from '@/domain/reflection';
-import { useDailySchedule } from '@/features/profile/queries';
 import { formatLongDate } from '@/shared/format/dates';
 import { useToday } from '@/shared/hooks/useClock';
 import type { RootScreenProps } from '@/shared/navigation/routes';
@@ -24,10 +21,8 @@ import { TagPicker } from './TagPicker';
 import { useReflectionForm } from './useReflectionForm';
 
 export function ReflectionScreen({ navigation, route }: RootScreenProps<'Reflection'>) {
-  const { wakeTime } = useDailySchedule();
+  const { date } = route.params;
   const today = useToday();
-  // Held in state so that the date stays the same when the cutoff time passes.
-  const [date] = useState(() => route.params?.date ?? getReflectionDate(new Date(), wakeTime));
   const { mood, setMood, tags, setTags, noteField, hasUnsavedChanges } = useReflectionForm(date);
   const { discardDialog, disableGuard } = useDiscardGuard(hasUnsavedChanges);
   const saveReflection = useSaveReflection();

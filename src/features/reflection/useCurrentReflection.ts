@@ -13,5 +13,10 @@ export function useCurrentReflection() {
   const isOfferTime = useClock((now) => isInOfferWindow(now, schedule));
   const reflection = useReflection(date);
 
-  return { dayName: formatDayName(date, today), reflection, isOffered: isOfferTime && !reflection };
+  return {
+    date,
+    dayName: formatDayName(date, today),
+    reflection,
+    isOffered: isOfferTime && !reflection,
+  };
 }

@@ -22,7 +22,7 @@ export type RootStackParamList = {
   EditStep: { stepId: number };
   Habits: undefined;
   HabitEditor: { habitId: number } | undefined;
-  Reflection: { date: LocalDate } | undefined;
+  Reflection: { date: LocalDate };
   StageCelebration: { stage: HatchedStage };
   RoomEditor: undefined;
   RedoOnboarding: undefined;
