@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createExpoNotifier } from './expoNotifier';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DAILY: 'daily', DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
@@ -83,6 +83,17 @@ test.each([
   Notifications.getPermissionsAsync.mockResolvedValue(status);
 
   await expect(notifier.getPermission()).resolves.toBe(expected);
+});
+
+test('maps a disabled channel to "blocked", on Android only', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  Notifications.setNotificationChannelAsync.mockResolvedValueOnce({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+
+  await expect(notifier.getPermission()).resolves.toBe(
+    Platform.select({ ios: 'granted', android: 'blocked' }),
+  );
 });
 
 test('creates a channel before the permission request, on Android only', async () => {

@@ -36,15 +36,16 @@ export function createExpoNotifier(): Notifier {
       return requests.map((request) => request.identifier);
     },
     async getPermission() {
-      await createChannel();
-      return toPermission(await Notifications.getPermissionsAsync());
+      const channel = await createChannel();
+      return toPermission(await Notifications.getPermissionsAsync(), channel);
     },
     async requestPermission() {
-      await createChannel();
+      const channel = await createChannel();
       return toPermission(
         await Notifications.requestPermissionsAsync({
           ios: { allowAlert: true, allowSound: true },
         }),
+        channel,
       );
     },
     openSystemSettings: () => Linking.openSettings(),
@@ -53,18 +54,20 @@ export function createExpoNotifier(): Notifier {
 }
 
 /** Android shows its permission prompt only after a channel exists. Repeated calls are harmless. */
-async function createChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+async function createChannel(): Promise<Notifications.NotificationChannel | null> {
+  if (Platform.OS !== 'android') return null;
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
 
-function toPermission({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+function toPermission(
+  { granted, canAskAgain }: Notifications.NotificationPermissionsStatus,
+  channel: Notifications.NotificationChannel | null,
+): NotificationPermission {
+  // Android reports `granted` even after the user switches off the app's only channel.
+  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'blocked';
   if (granted) return 'granted';
   return canAskAgain ? 'denied' : 'blocked';
 }
