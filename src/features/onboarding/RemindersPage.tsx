@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MORNING_REMINDER_TEXT } from '@/domain/reminders';
-import { useIsOnboarded } from '@/features/profile/queries';
+import { useIsOnboarded, useNotificationsEnabled } from '@/features/profile/queries';
 import { RemindersOffNote } from '@/features/reminders/RemindersOffNote';
 import { useNotificationPermission } from '@/features/reminders/useNotificationPermission';
 import { shadows } from '@/shared/theme/layout';
@@ -21,6 +21,7 @@ import { toHabitDraft } from './starterHabits';
 export function RemindersPage({ navigation }: OnboardingPageProps) {
   const { wakeTime, bedTime, starterHabits } = useOnboardingDraft();
   const isRedo = useIsOnboarded();
+  const [wereRemindersOn] = useState(useNotificationsEnabled());
   const { requestPermission } = useNotificationPermission();
   const completeOnboarding = useCompleteOnboarding();
   const [isDenied, setIsDenied] = useState(false);
@@ -49,8 +50,15 @@ export function RemindersPage({ navigation }: OnboardingPageProps) {
           <Button label="Continue" onPress={() => finishOnboarding(false)} />
         ) : (
           <ButtonGroup>
-            <Button label="Turn on reminders" onPress={handleTurnOn} />
-            <Button variant="text" label="Not now" onPress={() => finishOnboarding(false)} />
+            <Button
+              label={wereRemindersOn ? 'Keep reminders' : 'Turn on reminders'}
+              onPress={handleTurnOn}
+            />
+            <Button
+              variant="text"
+              label={wereRemindersOn ? 'Turn them off' : 'Not now'}
+              onPress={() => finishOnboarding(false)}
+            />
           </ButtonGroup>
         )
       }

@@ -89,7 +89,7 @@ describe('redo onboarding', () => {
   });
 
   test('archives the old habits and creates the chosen ones', async () => {
-    await pressButton('Turn on reminders');
+    await pressButton('Keep reminders');
 
     expect(listHabits(db)).toMatchObject([
       { name: 'Read', archived: false },
@@ -100,19 +100,25 @@ describe('redo onboarding', () => {
   test('keeps the tasks, habit logs, reflections and partner', async () => {
     const { tasks, habit_logs, reflections, partner } = tablesBefore;
 
-    await pressButton('Turn on reminders');
+    await pressButton('Keep reminders');
 
     expect(dumpTables(executor)).toMatchObject({ tasks, habit_logs, reflections, partner });
   });
 
   test("cancels the old habits' reminders", async () => {
-    await pressButton('Turn on reminders');
+    await pressButton('Keep reminders');
 
     expect(await listPendingReminders(notifier)).toEqual(['morning 07:00', 'evening 22:00']);
   });
 
+  test('cancels all reminders when they are turned off on the last page', async () => {
+    await pressButton('Turn them off');
+
+    expect(await listPendingReminders(notifier)).toEqual([]);
+  });
+
   test('ends on Home', async () => {
-    await pressButton('Not now');
+    await pressButton('Keep reminders');
 
     expect(screen.getByRole('checkbox', { name: 'Read, 5 min' })).toBeOnTheScreen();
   });
