@@ -30,14 +30,14 @@ export interface Reminder {
   text: ReminderText;
 }
 
-interface RemindedHabit {
+export interface RemindedHabit {
   id: number;
   name: string;
   reminderTime: LocalTime;
   isDoneToday: boolean;
 }
 
-export interface ReminderState extends DailySchedule {
+interface ReminderState extends DailySchedule {
   notificationsEnabled: boolean;
   habits: readonly RemindedHabit[];
 }

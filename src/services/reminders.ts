@@ -1,6 +1,6 @@
 import type { Database } from '@/db/database';
-import { toLocalDate } from '@/domain/dates';
-import { buildReminderSchedule, type ReminderState } from '@/domain/reminders';
+import { type LocalDate, toLocalDate } from '@/domain/dates';
+import { buildReminderSchedule, type RemindedHabit } from '@/domain/reminders';
 import type { Notifier } from '@/ports/Notifier';
 import { listHabitsWithLog } from '@/repositories/habits';
 import { getProfile } from '@/repositories/profile';
@@ -18,7 +18,8 @@ export function syncReminders(db: Database, notifier: Notifier): Promise<void> {
   return enqueueOperation(async () => {
     const pendingIds = await notifier.listPendingIds();
     const now = new Date();
-    const reminders = buildReminderSchedule(readReminderState(db, now), now);
+    const habits = listRemindedHabits(db, toLocalDate(now));
+    const reminders = buildReminderSchedule({ ...getProfile(db), habits }, now);
     const obsoleteIds = pendingIds.filter(
       (id) => !reminders.some((reminder) => reminder.id === id),
     );
@@ -33,10 +34,8 @@ export function clearReminders(notifier: Notifier): Promise<void> {
   return enqueueOperation(() => notifier.cancelAll());
 }
 
-function readReminderState(db: Database, now: Date): ReminderState {
-  const habits = listHabitsWithLog(db, toLocalDate(now)).flatMap(
-    ({ habit: { id, name, reminderTime }, log }) =>
-      reminderTime ? [{ id, name, reminderTime, isDoneToday: log !== null }] : [],
+export function listRemindedHabits(db: Database, today: LocalDate): RemindedHabit[] {
+  return listHabitsWithLog(db, today).flatMap(({ habit: { id, name, reminderTime }, log }) =>
+    reminderTime ? [{ id, name, reminderTime, isDoneToday: log !== null }] : [],
   );
-  return { ...getProfile(db), habits };
 }

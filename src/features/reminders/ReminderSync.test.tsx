@@ -13,7 +13,10 @@ let notifier;
 
 beforeEach(async () => {
   ({ notifier } = await renderApp({
-    seedDatabase: (db) => seedHabit(db, { reminderTime: '18:00' }),
+    seedDatabase: (db) => {
+      seedHabit(db, { reminderTime: '18:00' });
+      seedHabit(db, { name: 'Read' });
+    },
   }));
   expect(await listPendingReminders(notifier)).toContain(TODAY_REMINDER);
 });
@@ -34,6 +37,15 @@ test("undoing the log restores today's reminder", async () => {
   await pressCheckbox(/^Stretch/);
 
   expect(await listPendingReminders(notifier)).toContain(TODAY_REMINDER);
+});
+
+test('logging a habit without a reminder reschedules nothing', async () => {
+  const schedule = jest.spyOn(notifier, 'schedule');
+
+  await pressCheckbox(/^Read/);
+  await listPendingReminders(notifier);
+
+  expect(schedule).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useHabitsWithLog } from '@/features/habits/queries';
 import {
   useDailySchedule,
   useNotificationsEnabled,
   useUpdateProfile,
 } from '@/features/profile/queries';
-import { syncReminders } from '@/services/reminders';
+import { listRemindedHabits, syncReminders } from '@/services/reminders';
 import { useDatabase } from '@/shared/data/useDatabase';
+import { useDatabaseQuery } from '@/shared/data/useDatabaseQuery';
 import { useAdapters } from '@/shared/hooks/useAdapters';
 import { useToday } from '@/shared/hooks/useClock';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
@@ -24,7 +24,10 @@ export function ReminderSync() {
   const { notifier } = useAdapters();
   const notificationsEnabled = useNotificationsEnabled();
   const dailySchedule = useDailySchedule();
-  const habitsWithLog = useHabitsWithLog(useToday());
+  const today = useToday();
+  const remindedHabits = useDatabaseQuery(['habits', 'reminded', today], (db) =>
+    listRemindedHabits(db, today),
+  );
   const updateProfile = useUpdateProfile();
   const showToast = useShowToast();
   const reportError = useReportNotifierError();
@@ -43,7 +46,7 @@ export function ReminderSync() {
   useEffect(() => {
     const timeoutId = setTimeout(() => handleInputChange(), SYNC_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [notificationsEnabled, dailySchedule, habitsWithLog]);
+  }, [notificationsEnabled, dailySchedule, remindedHabits]);
 
   return null;
 }
