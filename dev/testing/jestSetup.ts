@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { useCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -12,10 +12,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), useCalendars: jest.fn() }));
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
 beforeEach(() => {
-  jest.mocked(useCalendars).mockReturnValue([{ uses24hourClock: false }]);
+  jest.mocked(getCalendars).mockReturnValue([{ uses24hourClock: false }]);
 });
 
 setUpTests();

@@ -3,7 +3,7 @@ import { pressCheckbox } from '@dev/testing/actions';
 import { advanceTime, resumeApp } from '@dev/testing/device';
 import { renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
-import { useCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 
 const TIME_HABIT = { name: 'Lights out', unitType: 'time', minAmount: null, targetTime: '23:50' };
 
@@ -38,9 +38,18 @@ test('shows "on time" for a log 20 minutes after the target, across midnight', a
 });
 
 test("shows the target in the phone's 24-hour format", async () => {
-  useCalendars.mockReturnValue([{ uses24hourClock: true }]);
+  getCalendars.mockReturnValue([{ uses24hourClock: true }]);
 
   await renderWithHabit(TIME_HABIT);
+
+  expect(getChip()).toHaveAccessibleName('Lights out, 23:50');
+});
+
+test('follows a change of the 24-hour setting on return to the foreground', async () => {
+  await renderWithHabit(TIME_HABIT);
+  getCalendars.mockReturnValue([{ uses24hourClock: true }]);
+
+  await resumeApp();
 
   expect(getChip()).toHaveAccessibleName('Lights out, 23:50');
 });

@@ -1,10 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
 import { lightFormat } from 'date-fns/lightFormat';
-import { useCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 
 import { type LocalTime, toReferenceTimestamp } from '@/domain/times';
+import { useOnForeground } from '@/shared/hooks/useOnForeground';
+
+function uses24HourClock(): boolean {
+  return Boolean(getCalendars()[0].uses24hourClock);
+}
 
 /** Returns a formatter that follows the phone's 12- or 24-hour setting. */
 export function useFormatTime(): (time: LocalTime) => string {
-  const [{ uses24hourClock }] = useCalendars();
-  return (time) => (uses24hourClock ? time : lightFormat(toReferenceTimestamp(time), 'h:mm a'));
+  const { data: is24HourClock, refetch } = useQuery({
+    queryKey: ['is24HourClock'],
+    queryFn: uses24HourClock,
+    initialData: uses24HourClock,
+  });
+  useOnForeground(() => void refetch({ cancelRefetch: false }));
+  return (time) => (is24HourClock ? time : lightFormat(toReferenceTimestamp(time), 'h:mm a'));
 }
