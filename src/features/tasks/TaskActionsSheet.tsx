@@ -65,7 +65,7 @@ export function TaskActionsSheet({ navigation, route }: RootScreenProps<'TaskAct
 
   return (
     <Sheet>
-      <SheetTitle title={task.title} />
+      <SheetTitle title={task.title} onClose={closeSheet} />
       <DividedList>
         {isOpen && task.mainForDate !== today && (
           <ListRow icon="sun" title="Do today" onPress={handleSetMain} />

@@ -42,7 +42,7 @@ export function AddStepForm({ taskId }: { taskId: number }) {
 
   return (
     <Sheet>
-      <SheetTitle title="Add step" />
+      <SheetTitle title="Add step" onClose={closeSheet} />
       <TextField
         label="Step title"
         placeholder="What’s the smallest next move?"

@@ -12,6 +12,7 @@ import { TextField } from '@/shared/ui/TextField';
 import { STEP_TITLE_FIELD } from '../fieldOptions';
 import { useDeleteStep, useEditStep, useStepSnapshot } from '../stepQueries';
 import { MinutesField } from './MinutesField';
+import { RestoredDraftNote } from './RestoredDraftNote';
 import { StepperRow } from './StepperRow';
 
 export function EditStepSheet({ route }: RootScreenProps<'EditStep'>) {
@@ -37,8 +38,9 @@ export function EditStepSheet({ route }: RootScreenProps<'EditStep'>) {
 
   return (
     <Sheet>
-      <SheetTitle title="Edit step" />
+      <SheetTitle title="Edit step" onClose={closeSheet} />
       <TextField label="Step title" field={titleField} onSubmit={handleSave} />
+      <RestoredDraftNote field={titleField} storedText={step.title} />
       <MinutesField minutes={minutes} onChange={setMinutes} />
       {stepCount > 1 && (
         <StepperRow

@@ -8,6 +8,7 @@ import { TextField } from '@/shared/ui/TextField';
 
 import { TASK_TITLE_FIELD } from '../fieldOptions';
 import { useRenameTask } from '../taskQueries';
+import { RestoredDraftNote } from './RestoredDraftNote';
 
 export function RenameTaskForm({ task }: { task: Task }) {
   const closeSheet = useCloseScreen();
@@ -24,8 +25,9 @@ export function RenameTaskForm({ task }: { task: Task }) {
 
   return (
     <Sheet>
-      <SheetTitle title="Edit title" />
+      <SheetTitle title="Edit title" onClose={closeSheet} />
       <TextField label="Task title" field={titleField} autoFocus onSubmit={handleSave} />
+      <RestoredDraftNote field={titleField} storedText={task.title} />
       <Button label="Save" onPress={handleSave} />
     </Sheet>
   );
