@@ -21,9 +21,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 let lastTap: Tap | null = null;
 
-/** The base of every control. It shrinks while pressed, and ignores a tap-through. */
+/**
+ * The base of every control. It shrinks while pressed, or dims under Reduce Motion, and ignores a
+ * tap-through.
+ */
 export function Touchable({ style, onPress, ...props }: TouchableProps) {
-  const pressStyle = useMotionStyle(animations.press);
+  const pressStyle = useMotionStyle(pressStyles.scale) ?? pressStyles.opacity;
   const controlId = useId();
 
   const handlePress = (event: GestureResponderEvent) => {
@@ -51,8 +54,9 @@ function registerTap(
   return true;
 }
 
-const animations = css.create({
-  press: {
+const pressStyles = css.create({
+  opacity: { opacity: { default: 1, ':active': 0.6 } },
+  scale: {
     transform: { default: [{ scale: 1 }], ':active': [{ scale: 0.97 }] },
     transitionProperty: 'transform',
     transitionDuration: durationsMs.medium,
