@@ -23,6 +23,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** On iOS 26 a swipe anywhere goes back, which competes with a screen's own pan gestures. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** With Metro's inline requires, `getComponent` loads each screen when it is first opened. */
 export function RootNavigator() {
   const { colors } = useTheme();
@@ -36,7 +39,11 @@ export function RootNavigator() {
         <>
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
           <Stack.Screen name="TaskList" getComponent={() => TaskListScreen} />
-          <Stack.Screen name="TaskDetail" getComponent={() => TaskDetailScreen} />
+          <Stack.Screen
+            name="TaskDetail"
+            getComponent={() => TaskDetailScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="Habits" getComponent={() => HabitsScreen} />
           <Stack.Screen name="RoomEditor" getComponent={() => RoomEditorScreen} />
           <Stack.Screen
@@ -46,7 +53,11 @@ export function RootNavigator() {
           />
           <Stack.Screen name="RedoOnboarding" getComponent={() => OnboardingFlow} />
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-            <Stack.Screen name="HabitEditor" getComponent={() => HabitEditorScreen} />
+            <Stack.Screen
+              name="HabitEditor"
+              getComponent={() => HabitEditorScreen}
+              options={EDGE_SWIPE_OPTIONS}
+            />
             <Stack.Screen name="Reflection" getComponent={() => ReflectionScreen} />
           </Stack.Group>
           <Stack.Group

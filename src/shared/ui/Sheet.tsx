@@ -18,9 +18,10 @@ export function Sheet({ footer, children }: PropsWithChildren<{ footer?: ReactNo
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const maxHeight = frame.height - insets.top - MIN_TOP_MARGIN - keyboardHeight;
   // iOS adds the bottom inset itself. Android expects it even while the keyboard is open.
   const paddingBottom = Platform.OS === 'ios' ? 0 : insets.bottom;
+  const bottomClearance = Math.max(keyboardHeight, insets.bottom - paddingBottom);
+  const maxHeight = frame.height - insets.top - MIN_TOP_MARGIN - bottomClearance;
 
   return (
     // Not collapsable: iOS stretches a scroll view that is the sheet's direct or first child.
