@@ -31,7 +31,7 @@ export function ArchivedHabits({ habits }: { habits: readonly Habit[] }) {
               </View>
               <TextLink
                 label="Restore"
-                accessibleLabel={`Restore ${name}`}
+                accessibilityLabel={`Restore ${name}`}
                 onPress={() => restoreHabit(id)}
               />
             </View>

@@ -34,7 +34,7 @@ export function HabitChips({ today }: { today: LocalDate }) {
         </Text>
         <TextLink
           label="See all"
-          accessibleLabel="See all habits"
+          accessibilityLabel="See all habits"
           onPress={() => navigation.navigate('Habits')}
         />
       </View>

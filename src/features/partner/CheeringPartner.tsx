@@ -10,12 +10,12 @@ interface CheeringPartnerProps {
   growth: PartnerGrowth;
   size: number;
   /** Each increase makes the partner hop in its happy pose, even at night. */
-  counter: number;
+  triggerCount: number;
 }
 
-export function CheeringPartner({ counter, ...figureProps }: CheeringPartnerProps) {
+export function CheeringPartner({ triggerCount, ...figureProps }: CheeringPartnerProps) {
   const isAsleep = useIsAsleep();
-  const hopId = useReaction(counter, HAPPY_DURATION_MS);
+  const hopId = useReaction(triggerCount, HAPPY_DURATION_MS);
   return (
     <PartnerFigure {...figureProps} isAsleep={isAsleep} isHappy={hopId !== null} hopId={hopId} />
   );

@@ -44,7 +44,7 @@ function RaiseLink({ partner, size }: { partner: Partner; size: number }) {
     >
       {/* The sleeping pose includes letters, which must not be mirrored. */}
       <View style={!isAsleep && styles.mirrored}>
-        <CheeringPartner growth={partner} size={size} counter={partner.growthPoints} />
+        <CheeringPartner growth={partner} size={size} triggerCount={partner.growthPoints} />
       </View>
     </Touchable>
   );

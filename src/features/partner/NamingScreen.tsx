@@ -15,7 +15,7 @@ export function NamingScreen() {
   const receiveEgg = useReceiveEgg();
   const nameField = useTextField({
     rule: PARTNER_NAME_RULE,
-    noun: 'Names',
+    pluralNoun: 'Names',
     blankMessage: 'Give them a name first.',
   });
 

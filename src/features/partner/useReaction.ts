@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 
-/** Returns `counter` for `durationMs` after each increase, as the id of a reaction. Else null. */
-export function useReaction(counter: number, durationMs: number): number | null {
-  const [reaction, setReaction] = useState({ counter, isActive: false });
-  if (counter !== reaction.counter) setReaction({ counter, isActive: counter > reaction.counter });
+/** Returns `triggerCount` for `durationMs` after each increase, as the id of a reaction. Else null. */
+export function useReaction(triggerCount: number, durationMs: number): number | null {
+  const [reaction, setReaction] = useState({ triggerCount, isActive: false });
+  if (triggerCount !== reaction.triggerCount)
+    setReaction({ triggerCount, isActive: triggerCount > reaction.triggerCount });
 
   useEffect(() => {
     if (!reaction.isActive) return;
@@ -11,5 +12,5 @@ export function useReaction(counter: number, durationMs: number): number | null 
     return () => clearTimeout(timeoutId);
   }, [reaction, durationMs]);
 
-  return reaction.isActive ? reaction.counter : null;
+  return reaction.isActive ? reaction.triggerCount : null;
 }

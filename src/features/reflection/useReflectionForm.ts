@@ -15,7 +15,7 @@ export function useReflectionForm(date: LocalDate) {
 
   const [mood, setMood] = useState(initialMood);
   const [tags, setTags] = useState(initialTags);
-  const noteField = useTextField({ rule: REFLECTION_NOTE_RULE, noun: 'Notes', initialText });
+  const noteField = useTextField({ rule: REFLECTION_NOTE_RULE, pluralNoun: 'Notes', initialText });
   const hasUnsavedChanges =
     mood !== initialMood ||
     noteField.text !== initialText ||

@@ -40,7 +40,7 @@ export function RemindersSwitchRow() {
         trailing={
           <TextLink
             label="Open"
-            accessibleLabel="Open phone settings"
+            accessibilityLabel="Open phone settings"
             variant="bodyMedium"
             onPress={openSystemSettings}
           />

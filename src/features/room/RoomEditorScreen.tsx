@@ -19,7 +19,7 @@ import { ItemGrid } from './ItemGrid';
 import { RoomView } from './RoomView';
 import { SelectionActions } from './SelectionActions';
 import { SlotPicker } from './SlotPicker';
-import { type Selection, useRoomEditor } from './useRoomEditor';
+import { type ItemSelection, useRoomEditor } from './useRoomEditor';
 import { useRoomLighting } from './useRoomLighting';
 
 const CATEGORY_SEGMENTS = [
@@ -29,7 +29,7 @@ const CATEGORY_SEGMENTS = [
   { value: 'poster', label: 'Poster' },
 ] as const;
 
-function toPlacement({ item, slotIndex }: Selection): Placement {
+function toPlacement({ item, slotIndex }: ItemSelection): Placement {
   return { itemId: item.id, category: item.category, placedSlot: slotIndex };
 }
 
@@ -47,7 +47,9 @@ export function RoomEditorScreen() {
       <RoomView
         placements={selection ? [toPlacement(selection), ...ownedItems] : ownedItems}
         renderPartner={(size) =>
-          partner && <CheeringPartner growth={partner} size={size} counter={ownedItems.length} />
+          partner && (
+            <CheeringPartner growth={partner} size={size} triggerCount={ownedItems.length} />
+          )
         }
         leading={
           <IconButton

@@ -9,10 +9,10 @@ import { Button } from '@/shared/ui/Button';
 import { IconButton } from '@/shared/ui/IconButton';
 
 import { formatItemName } from './formatItemName';
-import type { Selection } from './useRoomEditor';
+import type { ItemSelection } from './useRoomEditor';
 
 interface MainActionProps {
-  selection: Selection;
+  selection: ItemSelection;
   onPurchase: (item: RoomItem, slotIndex: number) => void;
   onRemove: (item: RoomItem) => void;
 }

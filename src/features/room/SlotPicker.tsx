@@ -10,13 +10,13 @@ import { Touchable } from '@/shared/ui/Touchable';
 import { formatItemName } from './formatItemName';
 import { buildRectangleStyle, SLOTS } from './roomLayout';
 import { SlotMarker } from './SlotMarker';
-import type { Selection } from './useRoomEditor';
+import type { ItemSelection } from './useRoomEditor';
 
 /** Over the window, which no poster or furniture slot overlaps. */
 const HINT_RECTANGLE = { x: 124, y: 96, width: 142, height: 96 };
 
 interface SlotPickerProps {
-  selection: Selection;
+  selection: ItemSelection;
   ownedItems: readonly Placement[];
   onSelect: (slotIndex: number) => void;
 }

@@ -16,7 +16,7 @@ import { useShowToast } from '@/shared/toast/ToastProvider';
 import { useOwnedItems, usePlaceItem, usePurchaseItem, useUnplaceItem } from './queries';
 
 /** An item that awaits a decision: its slot, its purchase or its removal. */
-export interface Selection {
+export interface ItemSelection {
   item: RoomItem;
   status: ItemStatus;
   /** Null until the user picks one of the occupied slots. */
@@ -31,7 +31,7 @@ export function useRoomEditor() {
   const purchaseItem = usePurchaseItem();
   const placeItem = usePlaceItem();
   const unplaceItem = useUnplaceItem();
-  const [selection, setSelection] = useState<Selection | null>(null);
+  const [selection, setSelection] = useState<ItemSelection | null>(null);
   const clearSelection = () => setSelection(null);
 
   const savePlacement = (item: RoomItem, slotIndex: number) => {

@@ -19,7 +19,7 @@ export function DeleteAllDataSheet() {
   const partner = usePartner();
   const wordField = useTextField({
     rule: { fieldName: 'confirmation word', maxGraphemeCount: 40 },
-    noun: 'Answers',
+    pluralNoun: 'Answers',
   });
   const closeSheet = useCloseScreen();
   const deleteAllData = useDeleteAllData();

@@ -4,12 +4,12 @@ import type { TextFieldOptions } from '@/shared/hooks/useTextField';
 
 export const TASK_TITLE_FIELD: TextFieldOptions = {
   rule: TASK_TITLE_RULE,
-  noun: 'Tasks',
+  pluralNoun: 'Tasks',
   blankMessage: 'Write a few words first.',
 };
 
 export const STEP_TITLE_FIELD: TextFieldOptions = {
   rule: STEP_TITLE_RULE,
-  noun: 'Steps',
+  pluralNoun: 'Steps',
   blankMessage: 'Write a few words first.',
 };

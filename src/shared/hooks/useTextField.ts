@@ -5,8 +5,8 @@ import { parseText, replaceLineBreaks, type TextRule } from '@/domain/text';
 export interface TextFieldOptions {
   rule: TextRule;
   initialText?: string;
-  /** The plural noun that starts the too-long message, such as "Names". */
-  noun: string;
+  /** Starts the too-long message, such as "Names". */
+  pluralNoun: string;
   /** Shown after a blank submission. */
   blankMessage?: string;
 }
@@ -25,14 +25,14 @@ export interface TextFieldState {
 export function useTextField({
   rule,
   initialText = '',
-  noun,
+  pluralNoun,
   blankMessage,
 }: TextFieldOptions): TextFieldState {
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { value, graphemeCount, violation } = parseText(text, rule);
   const errorMessages = {
-    tooLong: `${noun} can be up to ${rule.maxGraphemeCount} characters.`,
+    tooLong: `${pluralNoun} can be up to ${rule.maxGraphemeCount} characters.`,
     blank: isSubmitted ? blankMessage : undefined,
   };
 

@@ -39,7 +39,7 @@ export function ArtScreen({ topColor, isArtDark, footer, children }: ArtScreenPr
         {/* Fills the area that iOS reveals above the content on overscroll. */}
         <View
           style={[
-            styles.band,
+            styles.fill,
             { top: -screenHeight, height: screenHeight, backgroundColor: topColor },
           ]}
         />
@@ -47,7 +47,7 @@ export function ArtScreen({ topColor, isArtDark, footer, children }: ArtScreenPr
       </Screen>
       {isScrolled && (
         <View
-          style={[styles.band, { top: 0, height: insets.top, backgroundColor: statusBarColor }]}
+          style={[styles.fill, { top: 0, height: insets.top, backgroundColor: statusBarColor }]}
         />
       )}
       {!isPastArt && <FocusedStatusBar isOnDarkArt={isArtDark} />}
@@ -56,5 +56,5 @@ export function ArtScreen({ topColor, isArtDark, footer, children }: ArtScreenPr
 }
 
 const styles = StyleSheet.create({
-  band: { position: 'absolute', width: '100%', pointerEvents: 'none' },
+  fill: { position: 'absolute', width: '100%', pointerEvents: 'none' },
 });

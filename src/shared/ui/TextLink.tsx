@@ -8,20 +8,24 @@ import { Touchable } from './Touchable';
 interface TextLinkProps extends Pick<TextProps, 'variant' | 'color'> {
   label: string;
   /** Replaces `label` for screen readers. */
-  accessibleLabel?: string;
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 
 /** A compact inline action with a full-size touch target. */
 export function TextLink({
   label,
-  accessibleLabel,
+  accessibilityLabel,
   onPress,
   variant = 'captionMedium',
   color = 'primary',
 }: TextLinkProps) {
   return (
-    <Touchable aria-label={accessibleLabel ?? label} onPress={() => onPress()} style={styles.link}>
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      onPress={() => onPress()}
+      style={styles.link}
+    >
       <Text variant={variant} color={color} maxFontSizeMultiplier={1.6}>
         {label}
       </Text>

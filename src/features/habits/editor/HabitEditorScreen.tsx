@@ -21,7 +21,7 @@ const DEFAULT_REMINDER_TIME = '09:00';
 export function HabitEditorScreen({ navigation, route }: RootScreenProps<'HabitEditor'>) {
   const habit = useHabitSnapshot(route.params?.habitId);
   const form = useHabitForm(habit ?? undefined);
-  const { discardDialog, disableGuard } = useDiscardGuard(form.hasChanges);
+  const { discardDialog, disableGuard } = useDiscardGuard(form.hasUnsavedChanges);
   const showToast = useShowToast();
   const createHabit = useCreateHabit();
   const editHabit = useEditHabit();

@@ -43,7 +43,7 @@ export function ReminderRow({ time, suggestedTime, onChange }: ReminderRowProps)
             renderTrigger={(openPicker) => (
               <TextLink
                 label="Add"
-                accessibleLabel="Add reminder"
+                accessibilityLabel="Add reminder"
                 variant="bodyMedium"
                 onPress={openPicker}
               />

@@ -22,7 +22,7 @@ export function useHabitForm(initialDraft: HabitDraft = NEW_HABIT) {
   const nameField = useTextField({
     rule: HABIT_NAME_RULE,
     initialText: initialDraft.name,
-    noun: 'Names',
+    pluralNoun: 'Names',
     blankMessage: 'Give it a name first.',
   });
   const [unitType, setUnitType] = useState(initialDraft.unitType);
@@ -37,11 +37,11 @@ export function useHabitForm(initialDraft: HabitDraft = NEW_HABIT) {
     reminderTime,
     ...buildHabitGoal(unitType, amount, targetTime),
   };
-  const hasChanges = DRAFT_KEYS.some((key) => draft[key] !== initialDraft[key]);
+  const hasUnsavedChanges = DRAFT_KEYS.some((key) => draft[key] !== initialDraft[key]);
 
   return {
     draft,
-    hasChanges,
+    hasUnsavedChanges,
     nameField,
     amount,
     targetTime,
