@@ -67,7 +67,7 @@ export const moodColors = { 1: '#C9C3EE', 2: '#BBD6F2', 3: '#BFE5D6', 4: '#FAD98
 
 export const confettiColors = ['#F6BC4F', '#5FB8A5', '#EE8366', '#8FA3DC'];
 
-/** Returns a `backgroundImage` that fades downward from transparent to the `#RRGGBB` `color`. */
-export function buildFadeGradient(color: string): string {
-  return `linear-gradient(to bottom, ${color}00, ${color} 96%)`;
+/** Returns a `backgroundImage` that fades from transparent to the `#RRGGBB` `color` at `edge`. */
+export function buildFadeGradient(color: string, edge: 'top' | 'bottom' = 'bottom'): string {
+  return `linear-gradient(to ${edge}, ${color}00, ${color} 96%)`;
 }

@@ -4,6 +4,8 @@ export const sizes = {
   button: 54,
   row: 56,
   bar: 8,
+  /** The gradient where content scrolls under a fixed bar. */
+  scrollFade: 12,
 } as const;
 
 export const radii = {

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FocusedStatusBar } from '@/shared/navigation/FocusedStatusBar';
+import { buildFadeGradient } from '@/shared/theme/colors';
+import { sizes } from '@/shared/theme/layout';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 
 import { Screen } from './Screen';
@@ -46,9 +48,15 @@ export function ArtScreen({ topColor, isArtDark, footer, children }: ArtScreenPr
         {children}
       </Screen>
       {isScrolled && (
-        <View
-          style={[styles.fill, { top: 0, height: insets.top, backgroundColor: statusBarColor }]}
-        />
+        <View style={styles.fill}>
+          <View style={{ height: insets.top, backgroundColor: statusBarColor }} />
+          <View
+            style={{
+              height: sizes.scrollFade,
+              backgroundImage: buildFadeGradient(statusBarColor, 'top'),
+            }}
+          />
+        </View>
       )}
       {!isPastArt && <FocusedStatusBar isOnDarkArt={isArtDark} />}
     </>
@@ -56,5 +64,5 @@ export function ArtScreen({ topColor, isArtDark, footer, children }: ArtScreenPr
 }
 
 const styles = StyleSheet.create({
-  fill: { position: 'absolute', width: '100%', pointerEvents: 'none' },
+  fill: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
 });

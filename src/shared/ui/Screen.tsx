@@ -4,6 +4,7 @@ import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { buildFadeGradient } from '@/shared/theme/colors';
 import { sizes } from '@/shared/theme/layout';
 import { createStylesHook } from '@/shared/theme/ThemeProvider';
 import { ToastOutlet } from '@/shared/toast/ToastOutlet';
@@ -52,6 +53,7 @@ export function Screen({ header, footer, layout = 'scroll', onScroll, children }
         </KeyboardAwareScrollView>
       )}
       <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }} style={styles.bottom}>
+        <View style={styles.fade} />
         <ToastOutlet />
         {footer ? (
           <View
@@ -72,5 +74,13 @@ const useStyles = createStylesHook((colors) => ({
   content: { flexGrow: 1, paddingBottom: 16 },
   gutters: { paddingHorizontal: sizes.gutter },
   bottom: { backgroundColor: colors.background },
+  fade: {
+    position: 'absolute',
+    top: -sizes.scrollFade,
+    width: '100%',
+    height: sizes.scrollFade,
+    backgroundImage: buildFadeGradient(colors.background),
+    pointerEvents: 'none',
+  },
   footer: { paddingTop: 8, paddingBottom: 12 },
 }));
