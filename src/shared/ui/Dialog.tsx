@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes } from '@/shared/theme/layout';
 import { createStylesHook } from '@/shared/theme/ThemeProvider';
@@ -11,9 +12,10 @@ interface DialogProps extends PropsWithChildren {
   onDismiss: () => void;
 }
 
-/** A centered modal for a short question that needs no keyboard. It is visible while mounted. */
+/** A bottom modal for a short question that needs no keyboard. It is visible while mounted. */
 export function Dialog({ label, onDismiss, children }: DialogProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       aria-label={label}
@@ -26,7 +28,10 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <View onAccessibilityEscape={onDismiss} style={styles.panel}>
+        <View
+          onAccessibilityEscape={onDismiss}
+          style={[styles.panel, { paddingBottom: insets.bottom }]}
+        >
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
@@ -43,16 +48,13 @@ export function Dialog({ label, onDismiss, children }: DialogProps) {
 const useStyles = createStylesHook((colors) => ({
   scrim: {
     flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: 16,
+    justifyContent: 'flex-end',
     backgroundColor: colors.scrim,
   },
   panel: {
-    width: '100%',
-    maxWidth: 400,
     maxHeight: '85%',
-    borderRadius: radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
   content: { gap: 16, paddingHorizontal: sizes.gutter, paddingTop: 24, paddingBottom: 12 },
