@@ -123,6 +123,12 @@ describe('with a main task', () => {
     expect(screen.getByText('35 min to go')).toBeOnTheScreen();
   });
 
+  test('shows no total when over 120 minutes remain', async () => {
+    await renderWithTask({ steps: [60, 60, 1].map((minutes) => ({ title: 'Write', minutes })) });
+
+    expect(screen.getByText('One at a time')).toBeOnTheScreen();
+  });
+
   test('emphasizes the first undone step when a later step is checked', async () => {
     await renderWithTask({ steps: FAKE_STEPS, doneStepCount: 1 });
 

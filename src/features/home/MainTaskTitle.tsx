@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { isLongTitle } from '@/features/tasks/isLongTitle';
 import { useCompleteTask, useReopenTask } from '@/features/tasks/taskQueries';
 import type { Task } from '@/repositories/tasks';
 import { playSuccessHaptic } from '@/shared/haptics';
@@ -40,10 +41,16 @@ export function MainTaskTitle({ task, isEmphasized }: { task: Task; isEmphasized
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
         style={styles.link}
       >
-        <Text variant="title" isStruck={isChecked} style={styles.title}>
+        <Text
+          variant={isLongTitle(task.title) ? 'heading' : 'title'}
+          isStruck={isChecked}
+          style={styles.title}
+        >
           {task.title}
         </Text>
-        <Icon name="chevron-right" color="textSecondary" />
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="textSecondary" />
+        </View>
       </Touchable>
     </View>
   );
@@ -62,4 +69,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: 8,
   },
   title: { flex: 1 },
+  chevron: { alignSelf: 'flex-start', marginTop: 5 },
 }));

@@ -16,9 +16,13 @@ interface StepProgressProps {
 
 export const TASK_DONE_MESSAGE = 'Done. That’s enough for today.';
 
+/** A larger total discourages more than it informs. */
+const MAX_SHOWN_MINUTES = 120;
+
 export function StepProgress({ steps, isTaskDone }: StepProgressProps) {
   const undoneSteps = steps.filter((step) => !step.done);
   const doneStepCount = steps.length - undoneSteps.length;
+  const remainingMinutes = sumMinutes(undoneSteps);
 
   return (
     <View style={styles.container}>
@@ -33,7 +37,9 @@ export function StepProgress({ steps, isTaskDone }: StepProgressProps) {
           </Text>
         ) : (
           <Text variant="caption" color="textSecondary">
-            {formatMinutes(sumMinutes(undoneSteps))} to go
+            {remainingMinutes > MAX_SHOWN_MINUTES
+              ? 'One at a time'
+              : `${formatMinutes(remainingMinutes)} to go`}
           </Text>
         )}
       </View>

@@ -14,6 +14,7 @@ import { Screen } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
 import { TopBar } from '@/shared/ui/TopBar';
 
+import { isLongTitle } from '../isLongTitle';
 import { NoStepsPrompt } from '../NoStepsPrompt';
 import { StepProgress } from '../StepProgress';
 import { useSteps } from '../stepQueries';
@@ -64,7 +65,12 @@ export function TaskDetailScreen({ navigation, route }: RootScreenProps<'TaskDet
           <Text variant="overline" color="primary">
             {describeStatus(task, today)}
           </Text>
-          <Text role="heading" variant="display" isStruck={isDone} style={styles.title}>
+          <Text
+            role="heading"
+            variant={isLongTitle(task.title) ? 'title' : 'display'}
+            isStruck={isDone}
+            style={styles.title}
+          >
             {task.title}
           </Text>
           {hasSteps && <StepProgress steps={steps} isTaskDone={isDone} />}
