@@ -2,30 +2,23 @@ import type { LocalTime } from '@/domain/times';
 import { useFormatTime } from '@/shared/format/useFormatTime';
 import { useAdapters } from '@/shared/hooks/useAdapters';
 
-import { ValueButton } from './ValueButton';
+import { ValueButton, type ValueButtonProps } from './ValueButton';
 
-interface TimeFieldProps {
-  label: string;
+interface TimeFieldProps extends Pick<ValueButtonProps, 'label' | 'isInactive' | 'isLarge'> {
   value: LocalTime;
   onChange: (time: LocalTime) => void;
-  isInactive?: boolean;
 }
 
-export function TimeField({ label, value, onChange, isInactive }: TimeFieldProps) {
+export function TimeField({ value, onChange, ...buttonProps }: TimeFieldProps) {
   const { TimePicker } = useAdapters();
   const formatTime = useFormatTime();
   return (
     <TimePicker
-      title={label}
+      title={buttonProps.label}
       value={value}
       onChange={onChange}
       renderTrigger={(openPicker) => (
-        <ValueButton
-          label={label}
-          valueText={formatTime(value)}
-          isInactive={isInactive}
-          onPress={openPicker}
-        />
+        <ValueButton {...buttonProps} valueText={formatTime(value)} onPress={openPicker} />
       )}
     />
   );

@@ -30,10 +30,15 @@ export function GoalFields({ form }: { form: HabitForm }) {
       <View style={styles.picker}>
         {unitType === 'time' ? (
           <>
-            <Illustration name="dailySchedule" height={128} />
-            <TimeField label="Target time" value={form.targetTime} onChange={form.setTargetTime} />
+            <Illustration name="dailySchedule" height={112} />
+            <TimeField
+              isLarge
+              label="Target time"
+              value={form.targetTime}
+              onChange={form.setTargetTime}
+            />
             <Text variant="caption" color="textSecondary" isCentered>
-              Aim for around then. Any time that day counts.
+              Earlier or later still counts.
             </Text>
           </>
         ) : (
@@ -45,5 +50,5 @@ export function GoalFields({ form }: { form: HabitForm }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', gap: 8, minHeight: DIAL_SIZE, marginTop: 16, marginBottom: 4 },
+  picker: { alignItems: 'center', gap: 8, minHeight: DIAL_SIZE, marginTop: 16, marginBottom: 16 },
 });
