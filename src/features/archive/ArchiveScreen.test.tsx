@@ -35,7 +35,7 @@ describe('segments', () => {
   });
 
   test.each([
-    ['Habits', 'Small days add up', seedReflection],
+    ['Habits', 'Small habits add up', seedReflection],
     ['Tasks', 'One thing at a time', seedReflection],
     ['Reflections', 'How your days felt', seedLoggedHabit],
   ])('include an empty state for %s', async (name, expected, seedDatabase) => {

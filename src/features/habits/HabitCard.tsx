@@ -19,6 +19,7 @@ export function HabitCard({ habit, today }: { habit: Habit; today: LocalDate }) 
   const navigation = useNavigation();
   const formatTime = useFormatTime();
   const { currentStreak, bestStreak, total, recentDays } = useHabitProgress(habit.id, today);
+  const isOnce = habit.unitType === 'count' && habit.minAmount === 1;
   const isBridgePending =
     currentStreak > 0 && recentDays.slice(-2).every((day) => day.status === 'unlogged');
 
@@ -35,7 +36,7 @@ export function HabitCard({ habit, today }: { habit: Habit; today: LocalDate }) 
             <Text variant="caption" color="textSecondary">
               {habit.targetTime
                 ? `Around ${formatTime(habit.targetTime)}`
-                : `${formatAmount(habit)} is enough`}
+                : `${isOnce ? 'Once' : formatAmount(habit)} is enough`}
             </Text>
           </TextColumn>
           <RecentDays days={recentDays} />

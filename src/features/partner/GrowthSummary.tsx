@@ -13,7 +13,8 @@ import { STAGE_LABELS, STAGE_TEXTS } from './stageTexts';
 function describeProgress(partner: Partner) {
   const { growthPoints } = partner;
   const nextStage = NEXT_STAGES[getStage(partner)];
-  if (!nextStage) return { fraction: 1, goalText: 'All grown up', pointsText: `${growthPoints}` };
+  if (!nextStage)
+    return { fraction: 1, goalText: 'All grown up', pointsText: `${growthPoints} points` };
 
   const threshold = STAGE_THRESHOLDS[nextStage];
   return {

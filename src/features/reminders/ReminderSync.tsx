@@ -34,7 +34,7 @@ export function ReminderSync() {
 
   const rescheduleReminders = async () => {
     if (notificationsEnabled && (await notifier.getPermission()) !== 'granted') {
-      showToast({ message: 'Reminders are off. Your phone no longer allows them.' });
+      showToast({ message: 'Reminders are off. You can turn them on in Settings.' });
       updateProfile({ notificationsEnabled: false });
     }
     await syncReminders(db, notifier);

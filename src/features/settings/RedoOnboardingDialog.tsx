@@ -9,10 +9,7 @@ export function RedoOnboardingDialog({ onClose }: { onClose: () => void }) {
     <Dialog label="Redo onboarding" onDismiss={onClose}>
       <Confirmation
         title="Redo onboarding?"
-        message={
-          'You’ll pick your times, habits and reminders again. Your current habits are archived with their records.\n\n' +
-          'Tasks, reflections, coins and your partner stay. Nothing changes until the last page.'
-        }
+        message="Pick your times, habits and reminders again. When you finish, your current habits are archived. Everything else stays."
         confirmLabel="Start again"
         confirmVariant="primary"
         cancelLabel="Not now"

@@ -27,7 +27,7 @@ export function HeatmapList({ today, firstLogDate }: HeatmapListProps) {
     return (
       <EmptyState
         illustration="habits"
-        title="Small days add up"
+        title="Small habits add up"
         message="Check off a habit on Home, and its year starts to fill in."
       />
     );
