@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LocalDate } from '@/domain/dates';
@@ -21,10 +21,16 @@ const ART_HEIGHT_BEHIND_CARD = 64;
 const LANDSCAPE_HEIGHT = 80;
 const PARTNER_SIZE = 100;
 
+/** On a narrower screen, the coin balance moves up to stay clear of the greeting. */
+const MIN_SHARED_ROW_WIDTH = 360;
+
 export function SceneHeader({ period, today }: { period: DayPeriod; today: LocalDate }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scale = useSafeAreaFrame().width / ART_WIDTH;
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const scale = width / ART_WIDTH;
+  const coinsOffset = width >= MIN_SHARED_ROW_WIDTH * fontScale ? 16 : 2;
   const { art, greeting, isDark } = SCENES[period];
   const textColor = isDark ? 'textOnDarkArt' : 'textOnLightArt';
 
@@ -54,7 +60,7 @@ export function SceneHeader({ period, today }: { period: DayPeriod; today: Local
           {greeting}
         </Text>
       </View>
-      <View style={[styles.coins, { top: insets.top + 2 }]}>
+      <View style={[styles.coins, { top: insets.top + coinsOffset }]}>
         <CoinBalance />
       </View>
     </View>

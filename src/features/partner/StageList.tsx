@@ -59,5 +59,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   currentCell: { backgroundColor: colors.primarySoft },
   art: { width: '90%', aspectRatio: 1 },
-  silhouette: { opacity: 0.32 },
+  silhouette: { opacity: 0.45 },
 }));

@@ -10,6 +10,13 @@ import { ItemTile } from './ItemTile';
 /** A shorter screen has space for one row below the room. */
 const MIN_GRID_SCREEN_HEIGHT = 700;
 const MIN_TILE_WIDTH = 140;
+/** The four curtains or rugs fit without scrolling. */
+const TILE_HEIGHTS: Record<Category, number> = {
+  curtain: 114,
+  rug: 114,
+  furniture: 136,
+  poster: 136,
+};
 
 interface ItemGridProps {
   category: Category;
@@ -24,7 +31,10 @@ export function ItemGrid({ category, ownedItems, selectedItem, onSelect }: ItemG
   const isSingleRow = useSafeAreaFrame().height < MIN_GRID_SCREEN_HEIGHT;
   const tileStyle = isSingleRow
     ? styles.rowTile
-    : [styles.gridTile, { flexBasis: MIN_TILE_WIDTH * fontScale }];
+    : [
+        styles.gridTile,
+        { flexBasis: MIN_TILE_WIDTH * fontScale, minHeight: TILE_HEIGHTS[category] },
+      ];
 
   const tiles = ROOM_ITEMS.filter((item) => item.category === category).map((item) => (
     <ItemTile
@@ -48,7 +58,7 @@ export function ItemGrid({ category, ownedItems, selectedItem, onSelect }: ItemG
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, paddingHorizontal: sizes.gutter },
-  rowTile: { minWidth: 112, minHeight: 90 },
+  rowTile: { minWidth: 150, minHeight: 90 },
   grid: { flexWrap: 'wrap' },
-  gridTile: { flexGrow: 1, flexShrink: 1, minHeight: 106 },
+  gridTile: { flexGrow: 1, flexShrink: 1 },
 });

@@ -49,7 +49,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.heroCard,
     backgroundColor: colors.surface,
   },
-  withLeading: { paddingStart: 11 },
+  withLeading: { paddingStart: 11, paddingEnd: 13 },
   selected: { borderColor: colors.primarySoft, backgroundColor: colors.primarySoft },
   detail: { flexShrink: 0 },
   label: { flexShrink: 1 },

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
+    alignContent: 'center',
     gap: 12,
     minHeight: sizes.row,
     paddingVertical: 10,

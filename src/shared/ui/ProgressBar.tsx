@@ -33,7 +33,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps) {
       style={styles.bar}
     >
       <Svg width="100%" height={sizes.bar}>
-        <Rect {...shapeProps} width="100%" fill={colors.surfaceMuted} />
+        <Rect {...shapeProps} width="100%" fill={colors.border} />
         <AnimatedRect {...shapeProps} animatedProps={fillProps} fill={colors.primary} />
       </Svg>
     </View>

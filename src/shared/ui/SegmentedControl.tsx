@@ -1,4 +1,5 @@
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { playSelectionHaptic } from '@/shared/haptics';
 import { radii, shadows, sizes } from '@/shared/theme/layout';
@@ -6,6 +7,10 @@ import { createStylesHook } from '@/shared/theme/ThemeProvider';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_FONT_SCALE = 1.3;
+/** With less of the screen's width per segment, each is sized by its label. */
+const MIN_EQUAL_WIDTH = 88;
 
 interface SegmentedControlProps<T> {
   label: string;
@@ -21,6 +26,11 @@ export function SegmentedControl<T extends string>({
   onChange,
 }: SegmentedControlProps<T>) {
   const styles = useStyles();
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const hasEqualWidths =
+    width / segments.length >= MIN_EQUAL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {segments.map((segment) => {
@@ -36,13 +46,13 @@ export function SegmentedControl<T extends string>({
               playSelectionHaptic();
               onChange(segment.value);
             }}
-            style={styles.segment}
+            style={[styles.segment, hasEqualWidths && styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
                 variant="chip"
                 color={isSelected ? 'text' : 'textSecondary'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 numberOfLines={1}
               >
                 {segment.label}
@@ -63,6 +73,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   segment: { flexGrow: 1, flexShrink: 1, height: sizes.touchTarget, paddingVertical: 4 },
+  equalSegment: { flexBasis: 0 },
   thumb: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },
   selectedThumb: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.control },
 }));

@@ -41,12 +41,7 @@ export function HeatmapGrid({ rows }: { rows: readonly HeatmapRow[] }) {
           strokeLinejoin="round"
           style={StyleSheet.absoluteFill}
         >
-          <Path
-            testID="empty-cells"
-            d={emptyPath}
-            fill={colors.surfaceMuted}
-            stroke={colors.surfaceMuted}
-          />
+          <Path testID="empty-cells" d={emptyPath} fill={colors.border} stroke={colors.border} />
           <Path
             testID="logged-cells"
             d={loggedPath}
