@@ -1,13 +1,9 @@
 import createClient from 'openapi-fetch';
-import { z } from 'zod/v3';
 
 import type { TaskSplitter } from '@/ports/TaskSplitter';
 
-import type { components, paths } from './api.generated';
-
-const splitResponseSchema: z.ZodType<components['schemas']['SplitResponse']> = z.object({
-  steps: z.array(z.object({ title: z.string(), minutes: z.number() })),
-});
+import type { paths } from './api.generated';
+import { splitResponseSchema } from './splitResponseSchema';
 
 export function createHttpTaskSplitter(baseUrl: string): TaskSplitter {
   const client = createClient<paths>({ baseUrl });
