@@ -1,7 +1,8 @@
 import dayArt from '@assets/art/room/room-day.svg';
 import nightArt from '@assets/art/room/room-night.svg';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp, LayoutAnimationConfig } from 'react-native-reanimated';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { findSlotOccupant, type Placement } from '@/domain/room';
 import { getRoomItem } from '@/domain/roomCatalog';
@@ -20,6 +21,8 @@ interface RoomArtworkProps {
 
 /** The room and its placed items as one image. An item that is added drops into its slot. */
 export function RoomArtwork({ placements, isNight }: RoomArtworkProps) {
+  const [initialPlacements] = useState(placements);
+  const hasChanged = placements !== initialPlacements;
   const layers = DRAWING_ORDER.flatMap((category) =>
     SLOTS[category].flatMap((slot, slotIndex) => {
       const occupant = findSlotOccupant(placements, category, slotIndex);
@@ -31,17 +34,15 @@ export function RoomArtwork({ placements, isNight }: RoomArtworkProps) {
   return (
     <View accessible role="img" aria-label={`Room: ${itemNames || 'empty'}`} style={styles.fill}>
       <Artwork source={isNight ? nightArt : dayArt} contentFit="cover" style={styles.fill} />
-      <LayoutAnimationConfig skipEntering>
-        {layers.map(({ slot, item }) => (
-          <Animated.View
-            key={`${slot.label}/${item.id}`}
-            entering={FadeInUp.duration(durationsMs.short)}
-            style={buildRectangleStyle(slot)}
-          >
-            <Artwork source={ITEM_ART[item.id]} style={styles.fill} />
-          </Animated.View>
-        ))}
-      </LayoutAnimationConfig>
+      {layers.map(({ slot, item }) => (
+        <Animated.View
+          key={`${slot.label}/${item.id}`}
+          entering={hasChanged ? FadeInUp.duration(durationsMs.short) : undefined}
+          style={buildRectangleStyle(slot)}
+        >
+          <Artwork source={ITEM_ART[item.id]} style={styles.fill} />
+        </Animated.View>
+      ))}
     </View>
   );
 }
