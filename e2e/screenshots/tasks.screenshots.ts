@@ -56,6 +56,14 @@ defineScreenshot('step-edit', { data: 'typical' }, async (app) => {
   await app.tapButton(/^Edit Draft/);
 });
 
+defineScreenshot('step-edit-restored', { data: 'typical' }, async (app) => {
+  await openTaskDetail(app);
+  await app.tapButton(/^Edit Draft/);
+  await app.typeText('Step title', 'Draft the intro');
+  await app.tapButton('Close');
+  await app.tapButton(/^Edit Draft/);
+});
+
 defineScreenshot('step-deleted', { data: 'typical' }, async (app) => {
   await openTaskDetail(app);
   await app.tapButton(/^Edit Draft/);
