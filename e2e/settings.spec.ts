@@ -11,7 +11,7 @@ test.describe('redo onboarding', () => {
     await app.tapButton('Start again');
     await app.tapButton('Continue');
     await app.tapButton('Continue without habits');
-    await app.tapButton('Not now');
+    await app.tapButton('Keep reminders');
   });
 
   test('archives the old habits', async ({ app }) => {
