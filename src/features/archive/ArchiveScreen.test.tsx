@@ -108,6 +108,17 @@ describe('reflections', () => {
     expect(screen.getByText('A long walk.')).toBeOnTheScreen();
   });
 
+  test('keep their own content after a tap on a second row while the first opens', async () => {
+    await renderArchive(seedReflections);
+    const otherRow = screen.getByRole('button', { name: /A long walk/ });
+    await pressButton('Tuesday 5, Great');
+    await fireEvent.press(otherRow);
+
+    await pressButton('Save');
+
+    expect(screen.getByText('A long walk.')).toBeOnTheScreen();
+  });
+
   test('show an edit of a past date after its save', async () => {
     await renderArchive(seedReflections);
 

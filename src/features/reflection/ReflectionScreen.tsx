@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatLongDate } from '@/shared/format/dates';
@@ -21,7 +22,8 @@ import { TagPicker } from './TagPicker';
 import { useReflectionForm } from './useReflectionForm';
 
 export function ReflectionScreen({ navigation, route }: RootScreenProps<'Reflection'>) {
-  const { date } = route.params;
+  // A second `navigate` replaces the params, but the form keeps the content of its first date.
+  const [date] = useState(route.params.date);
   const today = useToday();
   const { mood, setMood, tags, setTags, noteField, hasUnsavedChanges } = useReflectionForm(date);
   const { discardDialog, disableGuard } = useDiscardGuard(hasUnsavedChanges);

@@ -20,8 +20,7 @@ import {
 } from './taskQueries';
 
 export function TaskActionsSheet({ navigation, route }: RootScreenProps<'TaskActions'>) {
-  const { taskId } = route.params;
-  const task = useTaskSnapshot(taskId);
+  const task = useTaskSnapshot(route.params.taskId);
   const today = useToday();
   const closeSheet = useCloseScreen();
   const setMainTask = useSetMainTask();
@@ -32,19 +31,19 @@ export function TaskActionsSheet({ navigation, route }: RootScreenProps<'TaskAct
   const isOpen = task.status === 'open';
 
   const handleSetMain = () => {
-    if (setMainTask(taskId)) navigation.popTo('Tabs', { screen: 'Home' });
+    if (setMainTask(task.id)) navigation.popTo('Tabs', { screen: 'Home' });
   };
   const handleComplete = () => {
-    if (!completeTask(taskId)) return;
+    if (!completeTask(task.id)) return;
     playSuccessHaptic();
     closeSheet();
   };
   const handleReopen = () => {
-    if (reopenTask(taskId)) closeSheet();
+    if (reopenTask(task.id)) closeSheet();
   };
   const handleDelete = () => {
     const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'TaskDetail';
-    if (deleteTask(taskId)) navigation.pop(isAboveDetail ? 2 : 1);
+    if (deleteTask(task.id)) navigation.pop(isAboveDetail ? 2 : 1);
   };
 
   if (mode === 'rename') return <RenameTaskForm task={task} />;

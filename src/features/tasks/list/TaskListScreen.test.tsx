@@ -2,7 +2,7 @@ import { FAKE_STEPS } from '@dev/fakes/FakeTaskSplitter';
 import { seedTask } from '@dev/sampleData/tasks';
 import { doubleTapButton, pressButton, typeText } from '@dev/testing/actions';
 import { renderApp } from '@dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getProfile } from '@/repositories/profile';
 
@@ -107,6 +107,18 @@ test('keeps the task when its deletion is declined', async () => {
   await pressButton('Keep it');
 
   expect(listTitles()).toEqual(['Task A']);
+});
+
+test('deletes the task that the sheet shows, after a tap on another row while it opens', async () => {
+  await openTaskList({ title: 'Task A' }, { title: 'Task B' });
+  const otherButton = screen.getByRole('button', { name: 'More for Task B' });
+  await pressButton('More for Task A');
+  await fireEvent.press(otherButton);
+
+  await pressButton('Delete');
+  await pressButton('Delete it');
+
+  expect(listTitles()).toEqual(['Task B']);
 });
 
 test('shows the empty state after the last task is deleted', async () => {
