@@ -14,9 +14,8 @@ import { SplitReview } from './SplitReview';
 import { useSplitProposal } from './useSplitProposal';
 
 export function SplitSheet({ route }: RootScreenProps<'Split'>) {
-  const { taskId } = route.params;
-  const task = useTaskSnapshot(taskId);
-  const proposal = useSplitProposal(task.title);
+  const { id: taskId, title } = useTaskSnapshot(route.params.taskId);
+  const proposal = useSplitProposal(title);
   const closeSheet = useCloseScreen();
   const appendSteps = useAppendSteps();
   // The form opens within this sheet, since replacing one form sheet by another is unreliable on iOS.
