@@ -4,7 +4,14 @@ import type { Database } from '@/db/database';
 import { habitLogs, habits } from '@/db/schema';
 import type { LocalDate } from '@/domain/dates';
 
+import type { HabitLog } from './habitLogs';
+
 export type Habit = typeof habits.$inferSelect;
+
+export interface HabitWithLog {
+  habit: Habit;
+  log: HabitLog | null;
+}
 
 export function getHabit(db: Database, habitId: number): Habit {
   const habit = db.select().from(habits).where(eq(habits.id, habitId)).get();
@@ -18,7 +25,7 @@ export function listHabits(db: Database): Habit[] {
 }
 
 /** Lists the active habits in creation order, each with its log of `date`, if any. */
-export function listHabitsWithLog(db: Database, date: LocalDate) {
+export function listHabitsWithLog(db: Database, date: LocalDate): HabitWithLog[] {
   return db
     .select({ habit: habits, log: habitLogs })
     .from(habits)

@@ -1,8 +1,8 @@
 import type { Database } from '@/db/database';
-import { type LocalDate, toLocalDate } from '@/domain/dates';
+import { toLocalDate } from '@/domain/dates';
 import { buildReminderSchedule, type RemindedHabit } from '@/domain/reminders';
 import type { Notifier } from '@/ports/Notifier';
-import { listHabitsWithLog } from '@/repositories/habits';
+import { type HabitWithLog, listHabitsWithLog } from '@/repositories/habits';
 import { getProfile } from '@/repositories/profile';
 
 let lastOperation = Promise.resolve();
@@ -18,7 +18,7 @@ export function syncReminders(db: Database, notifier: Notifier): Promise<void> {
   return enqueueOperation(async () => {
     const pendingIds = await notifier.listPendingIds();
     const now = new Date();
-    const habits = listRemindedHabits(db, toLocalDate(now));
+    const habits = selectRemindedHabits(listHabitsWithLog(db, toLocalDate(now)));
     const reminders = buildReminderSchedule({ ...getProfile(db), habits }, now);
     const obsoleteIds = pendingIds.filter(
       (id) => !reminders.some((reminder) => reminder.id === id),
@@ -34,8 +34,8 @@ export function clearReminders(notifier: Notifier): Promise<void> {
   return enqueueOperation(() => notifier.cancelAll());
 }
 
-export function listRemindedHabits(db: Database, today: LocalDate): RemindedHabit[] {
-  return listHabitsWithLog(db, today).flatMap(({ habit: { id, name, reminderTime }, log }) =>
+export function selectRemindedHabits(habitsWithLog: HabitWithLog[]): RemindedHabit[] {
+  return habitsWithLog.flatMap(({ habit: { id, name, reminderTime }, log }) =>
     reminderTime ? [{ id, name, reminderTime, isDoneToday: log !== null }] : [],
   );
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '@/domain/dates';
-import type { HabitLog } from '@/repositories/habitLogs';
-import type { Habit } from '@/repositories/habits';
+import type { Habit, HabitWithLog } from '@/repositories/habits';
 import { useFormatTime } from '@/shared/format/useFormatTime';
 import { useOptimisticCheck } from '@/shared/hooks/useOptimisticCheck';
 import { CheckCircle } from '@/shared/ui/CheckCircle';
@@ -54,9 +53,7 @@ export function HabitChips({ today }: { today: LocalDate }) {
   );
 }
 
-interface HabitChipProps {
-  habit: Habit;
-  log: HabitLog | null;
+interface HabitChipProps extends HabitWithLog {
   goalText: string;
 }
 

@@ -6,6 +6,7 @@ import {
   deleteHabit,
   getHabit,
   type Habit,
+  type HabitWithLog,
   listHabits,
   listHabitsWithLog,
   updateHabit,
@@ -20,8 +21,15 @@ export function useHabits() {
   return useDatabaseQuery(['habits', 'all'], listHabits);
 }
 
-export function useHabitsWithLog(date: LocalDate) {
-  return useDatabaseQuery(['habits', 'withLog', date], (db) => listHabitsWithLog(db, date));
+export function useHabitsWithLog<Value = HabitWithLog[]>(
+  date: LocalDate,
+  selectValue?: (habitsWithLog: HabitWithLog[]) => Value,
+) {
+  return useDatabaseQuery(
+    ['habits', 'withLog', date],
+    (db) => listHabitsWithLog(db, date),
+    selectValue,
+  );
 }
 
 export function useHabitSnapshot(habitId: number | undefined) {

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { useHabitsWithLog } from '@/features/habits/queries';
 import {
   useDailySchedule,
   useNotificationsEnabled,
   useUpdateProfile,
 } from '@/features/profile/queries';
-import { listRemindedHabits, syncReminders } from '@/services/reminders';
+import { selectRemindedHabits, syncReminders } from '@/services/reminders';
 import { useDatabase } from '@/shared/data/useDatabase';
-import { useDatabaseQuery } from '@/shared/data/useDatabaseQuery';
 import { useAdapters } from '@/shared/hooks/useAdapters';
 import { useToday } from '@/shared/hooks/useClock';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
@@ -24,10 +24,7 @@ export function ReminderSync() {
   const { notifier } = useAdapters();
   const notificationsEnabled = useNotificationsEnabled();
   const dailySchedule = useDailySchedule();
-  const today = useToday();
-  const remindedHabits = useDatabaseQuery(['habits', 'reminded', today], (db) =>
-    listRemindedHabits(db, today),
-  );
+  const remindedHabits = useHabitsWithLog(useToday(), selectRemindedHabits);
   const updateProfile = useUpdateProfile();
   const showToast = useShowToast();
   const reportError = useReportNotifierError();
